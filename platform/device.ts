@@ -1,0 +1,10 @@
+import { requireNativeModule } from 'expo';
+import type { Device } from '../modules/device/src/device';
+
+export const device: Device = {
+  access: requireNativeModule('GlassbackAccess'),
+  apps: requireNativeModule('GlassbackApps'),
+  info: requireNativeModule('GlassbackInfo'),
+  sensors: requireNativeModule('GlassbackSensors'),
+  usage: requireNativeModule('GlassbackUsage'),
+};

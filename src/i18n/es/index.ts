@@ -1,0 +1,8 @@
+import { common } from './common';
+import { info } from './info';
+import { sensors } from './sensors';
+import { sensorCheck } from './sensorCheck';
+import { sensorKinds } from './sensorKinds';
+import { shell } from './shell';
+
+export const es = { ...common, ...shell, ...info, ...sensors, sensorKinds, sensorCheck };

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SectionKey } from '../info/registry';
+
+export type Routes = {
+  Onboarding: undefined;
+  Home: undefined;
+  Settings: undefined;
+  Section: { section: SectionKey };
+  Sensors: undefined;
+  Sensor: { sensorKey: string };
+  SensorCheck: undefined;
+  Recordings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export function useStack(): NativeStackNavigationProp<Routes> {
+  return useNavigation<NativeStackNavigationProp<Routes>>();
+}

@@ -1,0 +1,39 @@
+import type { Device } from '../modules/device/src/device';
+
+export interface Storage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+export interface Lifecycle {
+  isForeground(): boolean;
+  subscribe(onChange: () => void): () => void;
+}
+
+export interface Sharing {
+  shareText(fileName: string, text: string): Promise<void>;
+}
+
+export interface RecordingFile {
+  name: string;
+  sizeBytes: number;
+  modifiedAt: number | null;
+}
+
+/** Sensor recordings, in a folder that the system never clears. */
+export interface RecordingFiles {
+  /** Makes the file if it does not exist. */
+  append(name: string, text: string): Promise<void>;
+  list(): Promise<RecordingFile[]>;
+  share(name: string): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+/** Everything that the app takes from the outside. An entry point hands it in. */
+export interface Services {
+  device: Device;
+  storage: Storage;
+  lifecycle: Lifecycle;
+  sharing: Sharing;
+  recordings: RecordingFiles;
+}
