@@ -1,0 +1,18 @@
+import type { Services } from '../../src/services';
+import { simulatedDevice } from '../device/device';
+import type { Simulator } from '../Simulator';
+import type { Disk } from './disk';
+import { simulatedRecordings } from './recordings';
+import { simulatedStorage } from './storage';
+
+export function simulatedServices(simulator: Simulator, disk: Disk): Services {
+  return {
+    device: simulatedDevice(simulator),
+    storage: simulatedStorage(simulator, disk),
+    lifecycle: { isForeground: () => simulator.state.foreground, subscribe: simulator.world.subscribe },
+    sharing: {
+      shareText: async (fileName, text) => simulator.outputs.setState({ shared: { fileName, text } }),
+    },
+    recordings: simulatedRecordings(simulator, disk),
+  };
+}
