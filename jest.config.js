@@ -18,5 +18,6 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60_000,
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${esModules.join('|')})`],
 };

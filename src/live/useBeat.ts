@@ -1,13 +1,15 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
+import { InViewContext } from './InView';
 import { useActive } from './useActive';
 
 /**
- * Looks at a buffer that fills outside React, every `everyMs` while the screen is in front, and renders when
+ * Looks at a buffer that fills outside React, every `everyMs` while the caller is in sight, and renders when
  * what it sees has changed. Beats fall on multiples of their period, so that several land in one frame.
  */
 export function useBeat<T>(everyMs: number, look: () => T, wanted = true): T {
-  const beating = useActive() && wanted;
+  const inView = useContext(InViewContext);
+  const beating = useActive() && inView && wanted;
   const [seen, setSeen] = useState(look);
   // A ref, because useEffectEvent keeps its first closure inside memo() in this version of React.
   const latest = useRef({ seen, look });

@@ -13,6 +13,9 @@ import { useFormat } from '../i18n/FormatProvider';
 import { useForeground } from '../live/useActive';
 import { useRuntime } from '../runtime';
 
+/** A message that follows another this closely joins it, so that neither goes unread. */
+const GLANCE_MS = 500;
+
 const ToastContext = createContext<(message: string) => void>(() => {});
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
@@ -20,11 +23,14 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const { vault } = useRuntime();
   // A message raised as the user leaves the app waits for their return.
   const foreground = useForeground();
-  const [toast, setToast] = useState<{ id: number; message: string }>();
-  const show = useCallback(
-    (message: string) => setToast((last) => ({ id: (last?.id ?? 0) + 1, message })),
-    [],
-  );
+  const [toast, setToast] = useState<{ at: number; message: string }>();
+  const show = useCallback((message: string) => {
+    const at = Date.now();
+    setToast((last) => {
+      const unread = last && at - last.at < GLANCE_MS && !last.message.includes(message);
+      return { at, message: unread ? `${last.message}\n${message}` : message };
+    });
+  }, []);
 
   useEffect(
     () => vault.problems.subscribe(({ latest }) => latest && show(t(`storage.${latest}`))),
@@ -37,7 +43,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
       {toast && foreground && (
         <Portal>
           <Snackbar
-            key={toast.id}
+            key={toast.at}
             visible
             duration={2000 + 50 * toast.message.length}
             onDismiss={() => setToast(undefined)}

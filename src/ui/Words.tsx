@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FONT, useAppTheme, type Tone } from './theme';
 
@@ -9,10 +9,10 @@ interface Props extends TextProps {
 }
 
 /** Text in the app's type scale. Digits are tabular, so that live numbers do not shake. */
-export function Words({ look = 'body', tone, align, style, ...rest }: Props): ReactNode {
+export const Words = memo(function Words({ look = 'body', tone, align, style, ...rest }: Props): ReactNode {
   const color = useAppTheme().tones[tone ?? (look === 'caption' || look === 'tiny' ? 'muted' : 'plain')];
   return <Text {...rest} style={[styles.text, looks[look], { color, textAlign: align }, style]} />;
-}
+});
 
 const styles = StyleSheet.create({ text: { fontFamily: FONT.regular, fontVariant: ['tabular-nums'] } });
 

@@ -1,6 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { range } from '../../../modules/device/src/lists';
 import { useFormat } from '../../i18n/FormatProvider';
+import { InView } from '../../live/InView';
 import { useBeat } from '../../live/useBeat';
 import { Choice } from '../../ui/Choice';
 import { Controls } from '../../ui/Controls';
@@ -33,8 +34,8 @@ export function ChartPanel({
   const picked = pick?.pausedAt === pausedAt ? pick?.mark : undefined;
 
   return (
-    <>
-      <LiveFigures trace={trace} paused={pausedAt !== undefined} picked={picked?.[2]} />
+    <InView>
+      <LiveFigures trace={trace} series={series} paused={pausedAt !== undefined} picked={picked?.[2]} />
       <LiveChart
         trace={trace}
         thinner={trace.thinners[SPANS_MS.indexOf(spanMs)]}
@@ -68,6 +69,6 @@ export function ChartPanel({
         />
         {children}
       </Controls>
-    </>
+    </InView>
   );
 }

@@ -5,16 +5,17 @@ import { useBeat } from '../../live/useBeat';
 import { Figures, type Figure } from '../../ui/Figures';
 import { proximityText, shownValue } from '../sensorText';
 import type { SensorTrace } from './SensorTrace';
-import { BEAT_MS, seriesOf } from './series';
+import { BEAT_MS, type Series } from './series';
 
 interface Props {
   trace: SensorTrace;
+  series: Series[];
   paused: boolean;
   /** A sample picked on the paused chart, shown in place of the latest. */
   picked: number[] | undefined;
 }
 
-export function LiveFigures({ trace, paused, picked }: Props): ReactNode {
+export function LiveFigures({ trace, series, paused, picked }: Props): ReactNode {
   const format = useFormat();
   const { t } = format;
   const { latest, proximity } = useBeat(
@@ -25,7 +26,7 @@ export function LiveFigures({ trace, paused, picked }: Props): ReactNode {
   const values = picked ?? latest;
   const decimals = decimalsOf(trace.sensor);
 
-  const figures = seriesOf(trace, format).map(({ label, unit, tone }, index): Figure =>
+  const figures = series.map(({ label, unit, tone }, index): Figure =>
     Number.isFinite(values[index])
       ? { label, tone, value: format.number(shownValue(values[index], unit, format), decimals) }
       : { label, tone: 'muted', value: t('sensors.noValue') },

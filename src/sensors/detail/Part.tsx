@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { InView } from '../../live/InView';
 import { Action, type ActionProps } from '../../ui/Action';
 import { Heading } from '../../ui/Heading';
 import { themedStyles } from '../../ui/theme';
@@ -17,7 +18,7 @@ export function Part({
         <Heading>{title}</Heading>
         {action && <Action emphasis="text" {...action} />}
       </View>
-      {children}
+      <InView>{children}</InView>
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { SensorInfo } from '../../../modules/device/src/sensors/sensorList';
 import { useFormat } from '../../i18n/FormatProvider';
+import { LiveScrollView } from '../../live/LiveScrollView';
 import { useRuntime } from '../../runtime';
 import { FactRow } from '../../ui/FactRow';
 import { rowLines } from '../../ui/rows';
@@ -61,7 +62,7 @@ export function SensorDetail({ sensor }: { sensor: SensorInfo }): ReactNode {
       }
     >
       {recorder && <RecordingNotice recorder={recorder} />}
-      <ScrollView>
+      <LiveScrollView>
         {pausedAt === undefined && <StateNotice watch={trace} needed={needed} />}
         {!needed && <SensorReadings trace={trace} pausedAt={pausedAt} rateHz={rateHz} onRate={setRateHz} />}
         <Part title={t('sensors.about')}>
@@ -72,7 +73,7 @@ export function SensorDetail({ sensor }: { sensor: SensorInfo }): ReactNode {
             <FactRow key={fact.label} {...fact} />
           ))}
         </Part>
-      </ScrollView>
+      </LiveScrollView>
     </Screen>
   );
 }

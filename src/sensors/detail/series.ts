@@ -4,7 +4,7 @@ import type { Tone } from '../../ui/theme';
 import { channelName, unitName } from '../sensorText';
 
 /** How often each part of the screen looks at the trace. Each is a multiple of the first, to share its frames. */
-export const BEAT_MS = { chart: 90, figures: 270, statistics: 540 };
+export const BEAT_MS = { chart: 90, figures: 360, statistics: 720 };
 
 const TONES: Tone[] = [
   'red',

@@ -8,6 +8,8 @@ import { TimeAxis } from './TimeAxis';
 
 /** Room for the stroke of a line that runs along the top or the bottom. */
 const BLEED = 2;
+/** Path units per dp. Whole numbers are much cheaper to write and to parse than decimals. */
+const FINE = 4;
 
 export interface Line {
   tone: Tone;
@@ -56,15 +58,21 @@ export function LineChart({
           <Svg
             width={width}
             height={fullHeight}
-            viewBox={`0 ${-BLEED} ${width} ${fullHeight}`}
+            viewBox={`0 ${-BLEED * FINE} ${width * FINE} ${fullHeight * FINE}`}
             style={styles.svg}
           >
             {lines.map(({ tone, points }, index) => (
               <Path
                 key={index}
-                d={linePath(points, { x: [endMs - spanMs, endMs], y, width, height: PLOT_HEIGHT, steps })}
+                d={linePath(points, {
+                  x: [endMs - spanMs, endMs],
+                  y,
+                  width: width * FINE,
+                  height: PLOT_HEIGHT * FINE,
+                  steps,
+                })}
                 stroke={tones[tone]}
-                strokeWidth={1.5}
+                strokeWidth={1.5 * FINE}
                 strokeLinecap="round"
                 strokeLinejoin="bevel"
                 fill="none"

@@ -34,16 +34,16 @@ export interface Plot {
   steps?: boolean;
 }
 
-/** react-native-svg throws on a path that holds NaN or Infinity, so such points are left out here. */
+/** A path in whole units. react-native-svg throws on NaN or Infinity, so such points are left out. */
 export function linePath(points: Point[], { x, y, width, height, steps }: Plot): string {
   const xFactor = width / (x[1] - x[0]);
   const yFactor = height / (y[1] - y[0]);
   if (!Number.isFinite(xFactor * yFactor)) return '';
   const draw = line<Point>()
     .defined((point) => Number.isFinite(point[0] + point[1]))
-    .x((point) => (point[0] - x[0]) * xFactor)
-    .y((point) => (y[1] - point[1]) * yFactor)
+    .x((point) => Math.round((point[0] - x[0]) * xFactor))
+    .y((point) => Math.round((y[1] - point[1]) * yFactor))
     .curve(steps ? curveStepAfter : curveLinear)
-    .digits(1);
+    .digits(null);
   return draw(points) ?? '';
 }
