@@ -2,6 +2,9 @@ import { createContext, useContext, useState, type PropsWithChildren, type React
 import { View } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
+/** The padding around a part, in which nothing live is drawn. */
+const EDGE = 12;
+
 export type Viewport = StoreApi<{ top: number; height: number }>;
 
 export const createViewport = (): Viewport => createStore(() => ({ top: 0, height: Infinity }));
@@ -14,7 +17,7 @@ export function InView({ children }: PropsWithChildren): ReactNode {
   const [box, setBox] = useState({ y: 0, height: Infinity });
   const inView = useStore(
     useContext(ViewportContext),
-    ({ top, height }) => box.y < top + height && box.y + box.height > top,
+    ({ top, height }) => box.y + EDGE < top + height && box.y + box.height - EDGE > top,
   );
   return (
     <View onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}>
