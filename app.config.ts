@@ -9,6 +9,14 @@ const VARIANTS: Record<string, { name: string; id: string; colour: string }> = {
 const variant = VARIANTS[process.env.APP_VARIANT ?? 'production'];
 if (!variant) throw new Error(`APP_VARIANT must be one of: ${Object.keys(VARIANTS).join(', ')}`);
 
+const speedTestUrl = process.env.EXPO_PUBLIC_SPEED_TEST_URL;
+const schemes = variant === VARIANTS.development ? /^https?:\/\// : /^https:\/\//;
+if (speedTestUrl && !(schemes.test(speedTestUrl) && URL.canParse(speedTestUrl))) {
+  throw new Error(
+    'EXPO_PUBLIC_SPEED_TEST_URL must be an https address. Only a development build may use http.',
+  );
+}
+
 const config: ExpoConfig = {
   name: variant.name,
   slug: 'glassback',

@@ -13,6 +13,7 @@ const UPTIME_AT_START_MS = 187_000_000;
 /** What the app is doing to the simulated phone, for the panel and for tests to see. */
 export interface Outputs {
   sensorListeners: number;
+  pickedFolder?: string;
   shared?: { fileName: string; text: string };
 }
 

@@ -29,6 +29,11 @@ export const CONTROLS = {
     faultySensor: [...MAIN_KINDS, 'all'],
     dynamicSensor: OFF,
   },
+  Tools: {
+    folderPicker: ['picks', 'cancels'],
+    wifiScansRefused: OFF,
+    speedServer: ['answers', 'stalls', 'refuses', 'captivePortal'],
+  },
 } as const;
 
 type Groups = typeof CONTROLS;

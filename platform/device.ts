@@ -5,6 +5,8 @@ export const device: Device = {
   access: requireNativeModule('GlassbackAccess'),
   apps: requireNativeModule('GlassbackApps'),
   info: requireNativeModule('GlassbackInfo'),
+  junk: requireNativeModule('GlassbackJunk'),
   sensors: requireNativeModule('GlassbackSensors'),
   usage: requireNativeModule('GlassbackUsage'),
+  wifi: requireNativeModule('GlassbackWifi'),
 };

@@ -1,9 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../src/services';
 import { device } from './device';
+import { pickFolder } from './folders';
 import { lifecycle } from './lifecycle';
 import { recordings } from './recordings';
 import { sharing } from './sharing';
+import { libreSpeedTransport } from './speedTest';
+
+const speedTestUrl = process.env.EXPO_PUBLIC_SPEED_TEST_URL;
 
 export const phoneServices: Services = {
   device,
@@ -11,4 +15,6 @@ export const phoneServices: Services = {
   lifecycle,
   sharing,
   recordings,
+  pickFolder,
+  speedTest: speedTestUrl ? libreSpeedTransport(speedTestUrl) : null,
 };

@@ -29,6 +29,23 @@ export interface RecordingFiles {
   remove(name: string): Promise<void>;
 }
 
+/** A folder that the user picked. */
+export interface Folder {
+  names(): Promise<string[]>;
+  /** May leave a partial file if it fails. */
+  copyIn(sourcePath: string, name: string): Promise<void>;
+  /** Does nothing if there is no such file. */
+  remove(name: string): Promise<void>;
+}
+
+/** Requests to a speed test server. Each resolves to the number of bytes in the answer. */
+export interface SpeedTestTransport {
+  serverLabel: string;
+  ping(signal: AbortSignal): Promise<number>;
+  download(mebibytes: number, signal: AbortSignal): Promise<number>;
+  upload(payload: ArrayBuffer, signal: AbortSignal): Promise<number>;
+}
+
 /** Everything that the app takes from the outside. An entry point hands it in. */
 export interface Services {
   device: Device;
@@ -36,4 +53,8 @@ export interface Services {
   lifecycle: Lifecycle;
   sharing: Sharing;
   recordings: RecordingFiles;
+  /** Resolves to null if the user cancels. */
+  pickFolder(): Promise<Folder | null>;
+  /** Null in a build that was given no server. */
+  speedTest: SpeedTestTransport | null;
 }

@@ -3,8 +3,10 @@ import type { Simulator } from '../Simulator';
 import { simulatedAccess } from './access';
 import { simulatedApps } from './apps';
 import { simulatedInfo } from './info';
+import { simulatedJunk } from './junk';
 import { simulatedSensors } from './sensors';
 import { simulatedUsage } from './usage';
+import { simulatedWifi } from './wifi';
 
 /** Stands in for the Kotlin half, and for nothing above it. */
 export function simulatedDevice(simulator: Simulator): Device {
@@ -14,7 +16,9 @@ export function simulatedDevice(simulator: Simulator): Device {
     access: simulatedAccess(simulator, phone),
     apps: simulatedApps(phone),
     info,
+    junk: simulatedJunk(simulator),
     sensors: simulatedSensors(simulator, phone),
     usage: simulatedUsage(simulator, phone),
+    wifi: simulatedWifi(simulator, phone),
   };
 }

@@ -32,6 +32,23 @@ export function simulatedUsage(simulator: Simulator, phone: Phone): UsageModule 
   const usedApps = (): Reading<SimulatedApp[]> =>
     simulator.state.usage ? favourites : missing('permission');
   return {
+    readTransfers: async (networkType, from, to) =>
+      networkType === 0 && phone.build.sdk < 29 && !simulator.state.phone
+        ? missing('permission')
+        : derive(usedApps(), (apps) => {
+            const bytes = (rank: number): number =>
+              Math.round(((to - from) * (networkType ? 4 : 0.7)) / rank ** 1.4);
+            const byApp = apps.map(({ packageName, seed }) => ({
+              uid: 10_000 + seed,
+              packages: [packageName],
+              bytes: bytes(1 + ((seed * 5 + 4) % 14)),
+            }));
+            return [
+              ...byApp,
+              { uid: 1000, packages: ['android'], bytes: bytes(6) },
+              { uid: -4, packages: [], bytes: bytes(20) },
+            ];
+          }),
     readEvents: async (from, to) => derive(usedApps(), (apps) => eventsBetween(from, to, apps)),
   };
 }

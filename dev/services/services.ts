@@ -2,7 +2,9 @@ import type { Services } from '../../src/services';
 import { simulatedDevice } from '../device/device';
 import type { Simulator } from '../Simulator';
 import type { Disk } from './disk';
+import { simulatedFolderPicker } from './folders';
 import { simulatedRecordings } from './recordings';
+import { scriptedSpeedTest } from './speedTest';
 import { simulatedStorage } from './storage';
 
 export function simulatedServices(simulator: Simulator, disk: Disk): Services {
@@ -14,5 +16,7 @@ export function simulatedServices(simulator: Simulator, disk: Disk): Services {
       shareText: async (fileName, text) => simulator.outputs.setState({ shared: { fileName, text } }),
     },
     recordings: simulatedRecordings(simulator, disk),
+    pickFolder: simulatedFolderPicker(simulator),
+    speedTest: scriptedSpeedTest(simulator),
   };
 }

@@ -1,3 +1,4 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { derive } from '../../modules/device/src/reading';
 import { useFormat } from '../i18n/FormatProvider';
@@ -17,8 +18,15 @@ const APP_COUNT: Facts<{ all: number; user: number }> = {
 
 export function AppsCard(): ReactNode {
   const format = useFormat();
+  const tabs = useNavigation<NavigationProp<{ apps: undefined }>>();
   return (
-    <ValueCard title={format.t('tab.apps')} icon="apps" accent="pink" answer={useFacts(APP_COUNT)}>
+    <ValueCard
+      title={format.t('tab.apps')}
+      icon="view-grid"
+      accent="pink"
+      onPress={() => tabs.navigate('apps')}
+      answer={useFacts(APP_COUNT)}
+    >
       {({ all, user }) => (
         <Headline figure={format.number(all)} detail={format.t('dashboard.userApps', { count: user })} />
       )}

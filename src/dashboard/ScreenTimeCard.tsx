@@ -4,6 +4,8 @@ import { readScreenDays } from '../../modules/device/src/usage/screenTime';
 import { useFormat } from '../i18n/FormatProvider';
 import { measure } from '../i18n/values';
 import { useFacts, type Facts } from '../live/useFacts';
+import { useStack } from '../navigation/routes';
+import { TOOLS } from '../tools/registry';
 import { Action } from '../ui/Action';
 import { useRequestPermission } from '../ui/PermissionProvider';
 import { Card, type CardLook } from './Card';
@@ -21,7 +23,9 @@ export function ScreenTimeCard(): ReactNode {
   const { t } = format;
   const request = useRequestPermission();
   const answer = useFacts(TODAY_MS);
-  const look: CardLook = { title: t('dashboard.screenTime'), icon: 'timer-sand', accent: 'amber' };
+  const stack = useStack();
+  const { icon, accent } = TOOLS.screenTime;
+  const look: CardLook = { title: t('screenTime.title'), icon, accent };
   if (isMissing(answer.value) && answer.value.missing === 'permission') {
     return (
       <Card {...look}>
@@ -30,7 +34,7 @@ export function ScreenTimeCard(): ReactNode {
     );
   }
   return (
-    <ValueCard {...look} answer={answer}>
+    <ValueCard {...look} answer={answer} onPress={() => stack.navigate('Tool', { tool: 'screenTime' })}>
       {(ms) => <Headline figure={format.value(measure('minutes', ms))} detail={t('today')} />}
     </ValueCard>
   );

@@ -7,7 +7,7 @@ import { Card, type CardLook } from './Card';
 
 interface Props<T> extends CardLook {
   answer: Answer<T>;
-  onPress?(): void;
+  onPress(): void;
   children(value: T): ReactNode;
 }
 

@@ -1,6 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { AppDetailScreen } from '../apps/AppDetailScreen';
+import { AppListScreen } from '../apps/AppListScreen';
 import { SectionScreen } from '../info/SectionScreen';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { SensorCheckScreen } from '../sensors/check/SensorCheckScreen';
@@ -9,6 +11,7 @@ import { SensorsScreen } from '../sensors/list/SensorsScreen';
 import { RecordingsScreen } from '../sensors/recording/RecordingsScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { useSettings } from '../store/settings';
+import { ToolScreen } from '../tools/ToolScreen';
 import { Guard } from '../ui/Guard';
 import { useAppTheme } from '../ui/theme';
 import { HomeTabs } from './HomeTabs';
@@ -34,6 +37,9 @@ export function Navigation(): ReactNode {
             <Stack.Screen name="Sensor" component={SensorScreen} />
             <Stack.Screen name="SensorCheck" component={SensorCheckScreen} />
             <Stack.Screen name="Recordings" component={RecordingsScreen} />
+            <Stack.Screen name="App" component={AppDetailScreen} />
+            <Stack.Screen name="AppList" component={AppListScreen} />
+            <Stack.Screen name="Tool" component={ToolScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

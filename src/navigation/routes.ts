@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SectionKey } from '../info/registry';
+import type { ToolKey } from '../tools/registry';
 
 export type Routes = {
   Onboarding: undefined;
@@ -11,6 +12,9 @@ export type Routes = {
   Sensor: { sensorKey: string };
   SensorCheck: undefined;
   Recordings: undefined;
+  App: { packageName: string };
+  AppList: { title: string; packageNames: string[] };
+  Tool: { tool: ToolKey };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

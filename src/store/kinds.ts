@@ -1,5 +1,12 @@
 import * as v from 'valibot';
 
+export const isoTime = v.pipe(
+  v.string(),
+  v.check((text) => Number.isFinite(Date.parse(text))),
+);
+
+export const newId = (): string => `${Date.now().toString(36)}-${Math.random().toString(36).slice(2, 8)}`;
+
 /** One kind of stored record, kept under one key as `{ version, data }`. */
 export interface RecordKind<T> {
   key: string;

@@ -30,6 +30,23 @@ export type Accent = keyof typeof ACCENTS;
 /** A colour by its job. `accent` is that of the surrounding screen or card. */
 export type Tone = Accent | 'plain' | 'muted' | 'accent';
 
+const SERIES: Accent[] = [
+  'red',
+  'green',
+  'blue',
+  'amber',
+  'purple',
+  'cyan',
+  'slate',
+  'orange',
+  'indigo',
+  'pink',
+  'brown',
+];
+
+/** The colour of the nth line, slice or network in a chart. */
+export const seriesTone = (index: number): Tone => SERIES[index % SERIES.length];
+
 export interface Theme extends MD3Theme {
   tones: Record<Tone, string>;
 }

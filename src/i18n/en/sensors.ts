@@ -154,6 +154,5 @@ export const sensors = {
     howTo: 'Open a sensor and press the record button to save up to 10 minutes as a CSV file.',
     deleteTitle: 'Delete this recording?',
     deleteMessage: '{{name}} will be gone for good.',
-    deleteFailed: 'Could not delete',
   },
 };

@@ -12,6 +12,13 @@ export const shell = {
     allow: 'Allow',
     allowed: 'Allowed',
     grant: 'Grant access',
+    needed: 'Permission needed: {{name}}',
+    why: {
+      location:
+        'Android shows nearby networks only to apps that may use precise location, and only while location is on. Glassback never reads where you are.',
+      usage:
+        'Android shares these figures only with apps that you give usage access. They stay on this phone.',
+    },
     blocked:
       'Android will not ask for this here. You can allow it in Glassback’s page of the system settings.',
     openSettings: 'Open settings',
@@ -60,6 +67,5 @@ export const shell = {
     fromMaker: '{{count}} of the maker’s own',
     userApps_one: '{{count}} user app',
     userApps_other: '{{count}} user apps',
-    screenTime: 'Screen time',
   },
 };

@@ -157,6 +157,5 @@ export const sensors: typeof english = {
     howTo: 'Abre un sensor y pulsa el botón de grabar para guardar hasta 10 minutos en un archivo CSV.',
     deleteTitle: '¿Eliminar esta grabación?',
     deleteMessage: '{{name}} se perderá para siempre.',
-    deleteFailed: 'No se pudo eliminar',
   },
 };

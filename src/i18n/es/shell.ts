@@ -14,6 +14,12 @@ export const shell: typeof english = {
     allow: 'Permitir',
     allowed: 'Permitido',
     grant: 'Dar acceso',
+    needed: 'Falta un permiso: {{name}}',
+    why: {
+      location:
+        'Android solo muestra las redes cercanas a las apps con ubicación precisa, y solo con la ubicación activada. Glassback nunca lee dónde estás.',
+      usage: 'Android solo da estas cifras a las apps con acceso al uso. No salen de este teléfono.',
+    },
     blocked:
       'Android no lo pedirá aquí. Puedes permitirlo en la página de Glassback de los ajustes del sistema.',
     openSettings: 'Abrir ajustes',
@@ -62,6 +68,5 @@ export const shell: typeof english = {
     fromMaker: '{{count}} del fabricante',
     userApps_one: '{{count}} app de usuario',
     userApps_other: '{{count}} apps de usuario',
-    screenTime: 'Tiempo de pantalla',
   },
 };

@@ -1,24 +1,10 @@
 import type { Tally } from '../../../modules/device/src/sensors/Tally';
 import type { Formatter } from '../../i18n/Formatter';
-import type { Tone } from '../../ui/theme';
+import { seriesTone, type Tone } from '../../ui/theme';
 import { channelName, unitName } from '../sensorText';
 
 /** How often each part of the screen looks at the trace. Each is a multiple of the first, to share its frames. */
 export const BEAT_MS = { chart: 90, figures: 360, statistics: 720 };
-
-const TONES: Tone[] = [
-  'red',
-  'green',
-  'blue',
-  'amber',
-  'purple',
-  'cyan',
-  'orange',
-  'indigo',
-  'pink',
-  'brown',
-  'slate',
-];
 
 /** A channel or the magnitude, as the screen presents it. */
 export interface Series {
@@ -34,7 +20,7 @@ export function seriesOf({ channels, hasMagnitude }: Tally, format: Formatter): 
   const all = channels.map((channel, index) => ({
     name: channelName(channel, t),
     unit: channel.unit,
-    tone: channels.length === 1 ? 'accent' : TONES[index % TONES.length],
+    tone: channels.length === 1 ? 'accent' : seriesTone(index),
   }));
   if (hasMagnitude) all.push({ name: t('sensors.magnitude'), unit: channels[0].unit, tone: 'accent' });
   return all.map((series, index) => {

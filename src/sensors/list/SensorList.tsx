@@ -1,17 +1,27 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import type { SensorInfo } from '../../../modules/device/src/sensors/sensorList';
 import { useFormat } from '../../i18n/FormatProvider';
 import { Heading } from '../../ui/Heading';
 import { ListRow } from '../../ui/ListRow';
 import { LongList } from '../../ui/LongList';
 import { NoMatch } from '../../ui/NoMatch';
-import type { ListItem } from './listItems';
+import { listItems, type ListItem } from './listItems';
+import { SensorLinks } from './SensorLinks';
 import { SensorRow } from './SensorRow';
 
 /** A row that only flies past is not worth starting its sensor for. */
 const VIEWABILITY = { itemVisiblePercentThreshold: 1, minimumViewTime: 100 };
 
-export function SensorList({ items, header }: { items: ListItem[]; header: ReactElement | null }): ReactNode {
+/** `query` is undefined while the search is closed. */
+export function SensorList({
+  sensors,
+  query,
+}: {
+  sensors: SensorInfo[];
+  query: string | undefined;
+}): ReactNode {
   const { t } = useFormat();
+  const items = useMemo(() => listItems(sensors, query ?? '', t), [sensors, query, t]);
   // By position and not by key, because the list says nothing when a search puts other rows in the same places.
   const [visible, setVisible] = useState<(number | null)[]>([]);
   const onViewable = useCallback(
@@ -32,11 +42,12 @@ export function SensorList({ items, header }: { items: ListItem[]; header: React
   return (
     <LongList
       data={items}
+      subject={query}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={onViewable}
-      ListHeaderComponent={header}
+      ListHeaderComponent={query === undefined ? SensorLinks : null}
       ListEmptyComponent={NoMatch}
     />
   );

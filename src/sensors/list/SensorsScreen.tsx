@@ -11,7 +11,6 @@ import { SENSORS_LOOK, useSensors } from '../sensorFacts';
 import { sensorRows } from '../sensorRows';
 import { sensorTitle } from '../sensorText';
 import { listItems } from './listItems';
-import { SensorLinks } from './SensorLinks';
 import { SensorList } from './SensorList';
 
 export function SensorsScreen(): ReactNode {
@@ -45,14 +44,7 @@ export function SensorsScreen(): ReactNode {
       ]}
     >
       {searching && <SearchField autoFocus label={t('sensors.search')} value={query} onChange={setQuery} />}
-      <Loaded answer={answer}>
-        {(sensors) => (
-          <SensorList
-            items={listItems(sensors, query ?? '', t)}
-            header={searching ? null : <SensorLinks />}
-          />
-        )}
-      </Loaded>
+      <Loaded answer={answer}>{(sensors) => <SensorList sensors={sensors} query={query} />}</Loaded>
     </Screen>
   );
 }

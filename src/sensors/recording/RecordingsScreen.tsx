@@ -30,7 +30,7 @@ export function RecordingsScreen(): ReactNode {
   const [doomed, setDoomed] = useState<string>();
 
   const remove = (name: string): Promise<void> =>
-    attempt(t('recording.deleteFailed'), async () => {
+    attempt(t('deleteFailed'), async () => {
       await recordings.remove(name);
       answer.retry();
       await updateNotes((all) => all.filter(({ fileName }) => fileName !== name));

@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { useFormat } from '../i18n/FormatProvider';
+import { Choice } from '../ui/Choice';
+import { Controls } from '../ui/Controls';
+import { IconAction } from '../ui/IconAction';
+import { Picker } from '../ui/Picker';
+import { SearchField } from '../ui/SearchField';
+import { AppList } from './AppList';
+import { FILTERS, ORDERS, selectApps, type AppFilter, type AppOrder } from './selectApps';
+import { WithApps } from './WithApps';
+
+export function AppsTab(): ReactNode {
+  const { t } = useFormat();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<AppFilter>('user');
+  const [order, setOrder] = useState<AppOrder>('name');
+  const [sorting, setSorting] = useState(false);
+  return (
+    <>
+      <SearchField label={t('apps.search')} value={query} onChange={setQuery} />
+      <Controls>
+        <Choice
+          label={t('apps.filter')}
+          options={FILTERS}
+          value={filter}
+          nameOf={(name) => t(`apps.filters.${name}`)}
+          onChange={setFilter}
+        />
+        <IconAction icon="sort" label={t('apps.sort')} onPress={() => setSorting(true)} />
+      </Controls>
+      <WithApps>
+        {(apps) => (
+          <AppList
+            apps={selectApps(apps, query, filter, order)}
+            showDates={order === 'installed'}
+            subject={`${filter} ${order} ${query}`}
+          />
+        )}
+      </WithApps>
+      {sorting && (
+        <Picker
+          title={t('apps.sort')}
+          options={ORDERS}
+          value={order}
+          nameOf={(name) => t(`apps.orders.${name}`)}
+          onChange={setOrder}
+          onClose={() => setSorting(false)}
+        />
+      )}
+    </>
+  );
+}
