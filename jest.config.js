@@ -13,11 +13,17 @@ const esModules = [
 process.env.TZ = 'Europe/Madrid';
 
 module.exports = {
-  preset: 'jest-expo/android',
-  roots: ['<rootDir>/test'],
-  testMatch: ['**/*.test.ts?(x)'],
-  testTimeout: 60_000,
-  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
-  transform: { '\\.mjs$': 'babel-jest' },
-  transformIgnorePatterns: [`node_modules/(?!${esModules.join('|')})`],
+  // With a cold cache, the first render also compiles React Native.
+  testTimeout: 600_000,
+  projects: [
+    {
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/test/**/*.test.ts?(x)', '!**/test/loopback/**'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [`node_modules/(?!${esModules.join('|')})`],
+    },
+    // These use real sockets, which the Android preset replaces with mocks.
+    { displayName: 'Loopback', testMatch: ['<rootDir>/test/loopback/*.test.ts'] },
+  ],
 };

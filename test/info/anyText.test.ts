@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { manufactureDate } from '../../modules/device/src/info/age';
 import { parseCpuInfo, parseCpuList } from '../../modules/device/src/info/cpuinfo';
 import { parseProperties } from '../../modules/device/src/info/fixed';

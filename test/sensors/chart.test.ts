@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { SensorTrace } from '../../src/sensors/detail/SensorTrace';
 import { Thinner } from '../../src/sensors/detail/Thinner';
 import { linePath, valueBounds } from '../../src/ui/chart/geometry';

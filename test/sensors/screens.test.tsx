@@ -17,7 +17,7 @@ test('200 opens and closes leave no listener', async () => {
   }
   await press('Back');
   expect(outputs().sensorListeners).toBe(0);
-}, 300_000);
+});
 
 test('only visible rows are listened to, and none in the background', async () => {
   const { outputs, set } = await launch({ scale: 10 });

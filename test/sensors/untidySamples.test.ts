@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Tally } from '../../modules/device/src/sensors/Tally';
 import { Timeline } from '../../modules/device/src/sensors/Timeline';
 import { sample, sensorOf, shown } from '../support/phones';
