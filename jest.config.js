@@ -14,7 +14,7 @@ process.env.TZ = 'Europe/Madrid';
 
 module.exports = {
   // With a cold cache, the first render also compiles React Native.
-  testTimeout: 600_000,
+  testTimeout: 180_000,
   projects: [
     {
       preset: 'jest-expo/android',

@@ -20,7 +20,8 @@ export async function press(...names: (string | RegExp)[]) {
       ...screen.queryAllByLabelText(name),
       ...screen.queryAllByText(name).filter((text) => text.props.role !== 'heading'),
     ];
-    await act(async () => fireEvent.press(target ?? screen.getByText(name)));
+    // The handler's promise is not awaited: it may depend on fake timers that advance only after this call.
+    await act(async () => void fireEvent.press(target ?? screen.getByText(name)));
     await pass();
   }
 }
