@@ -14,7 +14,7 @@ const named = (pattern) => [...interfaces.keys()].filter((name) => pattern.test(
 
 function kotlinFunctions(text) {
   const definitions = text.matchAll(
-    /AsyncFunction\("(\w+)"\)(?: Coroutine)? \{(?:\s*((?:\w+: [\w<>?]+,?\s*)*)->)?/g,
+    /AsyncFunction\("(\w+)"\)(?: Coroutine|\.Coroutine<Any>)? \{(?:\s*((?:\w+: [\w<>?]+,?\s*)*)->)?/g,
   );
   return Object.fromEntries(
     [...definitions].map(([, name, parameters = '']) => [
@@ -84,4 +84,9 @@ test('TypeScript knows every reason that Kotlin gives', () => {
 test('each topic of a tick answers to its own name', () => {
   const topics = keysOf('RawTick').filter((key) => key !== 'uptimeMs' && key !== 'files');
   assert.deepEqual(captures(allKotlin, /"(\w+)" to ifAsked\("\1"\)/g), topics);
+});
+
+// Without the type argument, such a lambda matches both the zero-parameter and one-parameter overloads.
+test('a Coroutine lambda with no parameters has an explicit type argument', () => {
+  assert.deepEqual(captures(allKotlin, /AsyncFunction\("(\w+)"\) Coroutine \{(?!\s*\w+: )/g), []);
 });
