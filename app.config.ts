@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 const VARIANTS: Record<string, { name: string; id: string; colour: string }> = {
   development: { name: 'Glassback Dev', id: 'app.glassback.dev', colour: '#49454F' },
@@ -39,7 +40,16 @@ const config: ExpoConfig = {
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: variant.colour }],
     'expo-localization',
+    'expo-iap',
   ],
 };
 
-export default config;
+/** Sets `openiapStore=play`. Without it, expo-iap infers the store at build time. */
+function withPlayBilling(baseConfig: ExpoConfig): ExpoConfig {
+  return withGradleProperties(baseConfig, (modConfig) => {
+    modConfig.modResults.push({ type: 'property', key: 'openiapStore', value: 'play' });
+    return modConfig;
+  });
+}
+
+export default withPlayBilling(config);

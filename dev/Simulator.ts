@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { MonitorOutput } from './device/monitor';
 import { budget } from './phones/budget';
 import { flagship } from './phones/flagship';
 import { locked } from './phones/locked';
@@ -13,6 +14,8 @@ const UPTIME_AT_START_MS = 187_000_000;
 /** What the app is doing to the simulated phone, for the panel and for tests to see. */
 export interface Outputs {
   sensorListeners: number;
+  activeHardware?: string;
+  monitor?: MonitorOutput;
   pickedFolder?: string;
   shared?: { fileName: string; text: string };
 }

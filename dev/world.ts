@@ -34,6 +34,18 @@ export const CONTROLS = {
     wifiScansRefused: OFF,
     speedServer: ['answers', 'stalls', 'refuses', 'captivePortal'],
   },
+  'Hardware tests': {
+    pressedVolumeKey: ['none', 'up', 'down'],
+    headsetConnected: OFF,
+    bluetoothEnabled: ON,
+    nfcEnabled: ON,
+    nfcTagInRange: OFF,
+    biometricResult: ['success', 'cancelled', 'notEnrolled', 'lockout'],
+  },
+  Billing: {
+    billingResponse: ['purchased', 'pending', 'cancelled', 'failed', 'unreachable'],
+    proPurchase: ['none', 'pending', 'purchased'],
+  },
 } as const;
 
 type Groups = typeof CONTROLS;

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { Services } from '../src/services';
+import { playBilling } from './billing';
 import { device } from './device';
 import { pickFolder } from './folders';
 import { lifecycle } from './lifecycle';
@@ -16,5 +18,7 @@ export const phoneServices: Services = {
   sharing,
   recordings,
   pickFolder,
+  billing: playBilling,
+  pulseVibrator: () => impactAsync(ImpactFeedbackStyle.Heavy),
   speedTest: speedTestUrl ? libreSpeedTransport(speedTestUrl) : null,
 };

@@ -1,19 +1,32 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useClock } from './live/useClock';
+import { useRuntime } from './runtime';
+import { restorePro } from './settings/proUnlock';
 import { SETTINGS } from './store/settings';
 import { useStored } from './store/useStored';
+import { useMonitorConfigSync, useMonitorStateSync } from './tools/monitor/useMonitorSync';
 import { useAppFonts } from './ui/useAppFonts';
 
 void preventAutoHideAsync();
 
-/** Starts what runs for the app's whole life, and keeps the splash up until fonts and settings are in. */
+/** Starts the app-wide effects, and keeps the splash screen visible until fonts and settings have loaded. */
 export function Startup({ children }: PropsWithChildren): ReactNode {
+  const runtime = useRuntime();
   const [, , settingsLoaded] = useStored(SETTINGS);
-  const ready = useAppFonts() && settingsLoaded;
+  const isReady = useAppFonts() && settingsLoaded;
   useClock();
+  useMonitorConfigSync();
+  useMonitorStateSync();
+
   useEffect(() => {
-    if (ready) hide();
-  }, [ready]);
-  return ready ? children : null;
+    // A rejection at startup is ignored: the stored `proUnlocked` value stays in effect.
+    restorePro(runtime).catch(() => {});
+  }, [runtime]);
+
+  useEffect(() => {
+    if (isReady) hide();
+  }, [isReady]);
+
+  return isReady ? children : null;
 }

@@ -46,6 +46,21 @@ export interface SpeedTestTransport {
   upload(payload: ArrayBuffer, signal: AbortSignal): Promise<number>;
 }
 
+export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled';
+
+export interface BillingState {
+  /** Localized by the store, including the currency symbol. */
+  price: string;
+  isPending: boolean;
+}
+
+/** The store that sells the Pro unlock. Each method rejects if the store is unreachable or returns an error. */
+export interface Billing {
+  restore(): Promise<{ pro: boolean }>;
+  purchase(): Promise<PurchaseOutcome>;
+  getState(): Promise<BillingState>;
+}
+
 /** Everything that the app takes from the outside. An entry point hands it in. */
 export interface Services {
   device: Device;
@@ -57,4 +72,7 @@ export interface Services {
   pickFolder(): Promise<Folder | null>;
   /** Null in a build that was given no server. */
   speedTest: SpeedTestTransport | null;
+  billing: Billing;
+  /** Triggers one strong haptic pulse. */
+  pulseVibrator(): Promise<void>;
 }

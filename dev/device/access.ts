@@ -6,6 +6,13 @@ import type { World } from '../world';
 
 const VISIT_MS = 300;
 
+/** The simulator state field that each non-permission intent action enables. */
+const STATE_FIELD_BY_ACTION: Record<string, keyof World> = {
+  'android.bluetooth.adapter.action.REQUEST_ENABLE': 'bluetoothEnabled',
+  'android.settings.LOCATION_SOURCE_SETTINGS': 'locationOn',
+  'android.settings.NFC_SETTINGS': 'nfcEnabled',
+};
+
 /** The user answers prompts and settings pages as the panel's "Prompt answer" says. */
 export function simulatedAccess(simulator: Simulator, { build: { sdk } }: Phone): AccessModule {
   const grants = PERMISSIONS.map((permission) => ({ permission, ...grantOf(permission, sdk) }));
@@ -35,7 +42,7 @@ export function simulatedAccess(simulator: Simulator, { build: { sdk } }: Phone)
       const page = grants.find((grant) => grant.by === 'settings' && grant.page === action);
       simulator.world.setState({ foreground: false });
       setTimeout(() => {
-        answer(action.includes('LOCATION') ? 'locationOn' : page?.permission);
+        answer(STATE_FIELD_BY_ACTION[action] ?? page?.permission);
         simulator.world.setState({ foreground: true });
       }, VISIT_MS);
       return true;

@@ -2,8 +2,10 @@ import type { Device } from '../../modules/device/src/device';
 import type { Simulator } from '../Simulator';
 import { simulatedAccess } from './access';
 import { simulatedApps } from './apps';
+import { createSimulatedHardware } from './hardware';
 import { simulatedInfo } from './info';
 import { simulatedJunk } from './junk';
+import { createSimulatedMonitor } from './monitor';
 import { simulatedSensors } from './sensors';
 import { simulatedUsage } from './usage';
 import { simulatedWifi } from './wifi';
@@ -15,8 +17,10 @@ export function simulatedDevice(simulator: Simulator): Device {
   return {
     access: simulatedAccess(simulator, phone),
     apps: simulatedApps(phone),
+    hardware: createSimulatedHardware(simulator, phone),
     info,
     junk: simulatedJunk(simulator),
+    monitor: createSimulatedMonitor(simulator, info),
     sensors: simulatedSensors(simulator, phone),
     usage: simulatedUsage(simulator, phone),
     wifi: simulatedWifi(simulator, phone),

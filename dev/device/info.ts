@@ -55,7 +55,12 @@ export function simulatedInfo(simulator: Simulator, phone: Phone): InfoModule {
           derive(phone.display, (all) => ({ ...all, orientation: 1 + (state.screenRotation % 2) })),
         ),
         radios: asked('radios', () =>
-          derive(phone.radios, (all) => ({ ...all, wifiOn: state.network !== 'airplane' })),
+          derive(phone.radios, (radios) => ({
+            ...radios,
+            wifiOn: state.network !== 'airplane',
+            bluetoothOn: state.bluetoothEnabled,
+            nfcOn: derive(radios.nfcOn, () => state.nfcEnabled),
+          })),
         ),
         thermalStatus: asked('thermalStatus', () => phone.thermalStatus),
       };

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { Simulator } from '../Simulator';
 import { CONTROLS, type World } from '../world';
 import { Control, inWords } from './Control';
+import { MonitorNotification } from './MonitorNotification';
 import { RecordingLoader } from './RecordingLoader';
 
 export function Panel({
@@ -18,6 +19,7 @@ export function Panel({
   );
   return (
     <aside className="panel" aria-label="Simulator controls">
+      <MonitorNotification simulator={simulator} />
       <RecordingLoader simulator={simulator} onLoad={onRecording} />
       {Object.entries(CONTROLS).map(([title, controls]) => (
         <fieldset key={title}>

@@ -3,6 +3,7 @@ import { App } from '../../src/App';
 import type { Disk } from '../services/disk';
 import { simulatedServices } from '../services/services';
 import type { Simulator } from '../Simulator';
+import { MonitorOverlay } from './MonitorOverlay';
 import { ShareSheet } from './ShareSheet';
 
 export function SimulatedPhone({ simulator, disk }: { simulator: Simulator; disk: Disk }): ReactNode {
@@ -12,6 +13,7 @@ export function SimulatedPhone({ simulator, disk }: { simulator: Simulator; disk
       <main>
         <App services={services} />
       </main>
+      <MonitorOverlay simulator={simulator} />
       <ShareSheet simulator={simulator} />
     </div>
   );

@@ -61,6 +61,32 @@
 .panel [role='alert'] {
   color: light-dark(#b3261e, #f2b8b5);
 }
+.overlay {
+  position: absolute;
+  top: 76%;
+  left: 0;
+  padding: 8px;
+  border-radius: 12px;
+  background: light-dark(#f3edf7, #2c2831);
+  box-shadow: 0 0 0 1px #8886;
+  color: light-dark(#49454f, #cac4d0);
+  font-size: 12px;
+  line-height: 17px;
+  cursor: grab;
+  touch-action: none;
+  user-select: none;
+}
+
+.overlay div {
+  display: flex;
+  justify-content: space-between;
+  gap: 12px;
+}
+
+.overlay b {
+  color: light-dark(#6750a4, #d0bcff);
+}
+
 .sheet {
   position: absolute;
   inset: 30% 0 0;

@@ -1,6 +1,7 @@
 import type { Services } from '../../src/services';
 import { simulatedDevice } from '../device/device';
 import type { Simulator } from '../Simulator';
+import { createSimulatedBilling } from './billing';
 import type { Disk } from './disk';
 import { simulatedFolderPicker } from './folders';
 import { simulatedRecordings } from './recordings';
@@ -18,5 +19,7 @@ export function simulatedServices(simulator: Simulator, disk: Disk): Services {
     recordings: simulatedRecordings(simulator, disk),
     pickFolder: simulatedFolderPicker(simulator),
     speedTest: scriptedSpeedTest(simulator),
+    billing: createSimulatedBilling(simulator),
+    pulseVibrator: async () => simulator.outputs.setState({ activeHardware: 'vibrator' }),
   };
 }

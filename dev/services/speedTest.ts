@@ -14,14 +14,18 @@ export function scriptedSpeedTest(simulator: Simulator): SpeedTestTransport {
       const { network, speedServer } = simulator.state;
       if (signal.aborted || network === 'airplane' || speedServer === 'refuses')
         return reject(new Error('Network Error'));
-      signal.addEventListener('abort', () => reject(new Error('Aborted')));
+      const handleAbort = (): void => reject(new Error('Request aborted by signal'));
+      signal.addEventListener('abort', handleAbort);
       if (speedServer === 'stalls') return;
       const speed =
         LINKS[network][way] * (1 + 0.1 * drift(simulator.seconds() * (way === 'ping' ? 200 : 1), 1));
       linkFreeAt =
         Math.max(linkFreeAt, performance.now()) + (way === 'ping' ? speed : (bytes * 8) / speed / 1000);
       const size = speedServer === 'captivePortal' ? PORTAL_PAGE_BYTES : way === 'down' ? bytes : 0;
-      setTimeout(() => resolve(size), linkFreeAt - performance.now());
+      setTimeout(() => {
+        signal.removeEventListener('abort', handleAbort);
+        resolve(size);
+      }, linkFreeAt - performance.now());
     });
 
   return {

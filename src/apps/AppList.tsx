@@ -4,6 +4,7 @@ import { derive, isMissing } from '../../modules/device/src/reading';
 import { useFormat } from '../i18n/FormatProvider';
 import { measure } from '../i18n/values';
 import { useStack } from '../navigation/routes';
+import { AdSlot } from '../settings/AdSlot';
 import { ListRow } from '../ui/ListRow';
 import { LongList } from '../ui/LongList';
 import { NoMatch } from '../ui/NoMatch';
@@ -25,6 +26,7 @@ export function AppList({ apps, showDates = false, subject }: Props): ReactNode 
       data={apps}
       subject={subject}
       ListHeaderComponent={<Note>{format.t('apps.count', { count: apps.length })}</Note>}
+      ListFooterComponent={AdSlot}
       renderItem={({ item: { packageName, label, installedAt, sizeBytes } }) => {
         const value = showDates
           ? measure('date', derive(installedAt, Date.parse))

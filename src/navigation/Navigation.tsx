@@ -3,12 +3,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { AppDetailScreen } from '../apps/AppDetailScreen';
 import { AppListScreen } from '../apps/AppListScreen';
+import { TestReportScreen } from '../checks/TestReportScreen';
+import { TestScreen } from '../checks/TestScreen';
 import { SectionScreen } from '../info/SectionScreen';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { SensorCheckScreen } from '../sensors/check/SensorCheckScreen';
 import { SensorScreen } from '../sensors/detail/SensorScreen';
 import { SensorsScreen } from '../sensors/list/SensorsScreen';
 import { RecordingsScreen } from '../sensors/recording/RecordingsScreen';
+import { PurchaseScreen } from '../settings/PurchaseScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { useSettings } from '../store/settings';
 import { ToolScreen } from '../tools/ToolScreen';
@@ -40,6 +43,9 @@ export function Navigation(): ReactNode {
             <Stack.Screen name="App" component={AppDetailScreen} />
             <Stack.Screen name="AppList" component={AppListScreen} />
             <Stack.Screen name="Tool" component={ToolScreen} />
+            <Stack.Screen name="HardwareTest" component={TestScreen} />
+            <Stack.Screen name="TestReport" component={TestReportScreen} />
+            <Stack.Screen name="Purchase" component={PurchaseScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

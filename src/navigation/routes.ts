@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { TestKey } from '../checks/registry';
 import type { SectionKey } from '../info/registry';
 import type { ToolKey } from '../tools/registry';
 
@@ -15,6 +16,9 @@ export type Routes = {
   App: { packageName: string };
   AppList: { title: string; packageNames: string[] };
   Tool: { tool: ToolKey };
+  HardwareTest: { testKey: TestKey };
+  TestReport: undefined;
+  Purchase: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

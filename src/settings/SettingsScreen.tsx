@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { List } from 'react-native-paper';
 import { useFormat } from '../i18n/FormatProvider';
+import { useStack } from '../navigation/routes';
 import { PermissionList } from '../onboarding/PermissionList';
 import { LANGUAGES, REFRESH_MS, TEMP_UNITS, THEMES, useSettings } from '../store/settings';
 import { Screen } from '../ui/Screen';
@@ -12,6 +13,7 @@ const LANGUAGE_NAMES = { en: 'English', es: 'Español' };
 
 export function SettingsScreen(): ReactNode {
   const { t } = useFormat();
+  const stack = useStack();
   const [settings, change] = useSettings();
   return (
     <Screen title={t('settings.title')}>
@@ -54,6 +56,16 @@ export function SettingsScreen(): ReactNode {
               language === 'system' ? t('settings.themes.system') : LANGUAGE_NAMES[language]
             }
             onChange={(language) => change({ language })}
+          />
+        </List.Section>
+        <List.Section>
+          <List.Subheader>{t('pro.title')}</List.Subheader>
+          <List.Item
+            role="button"
+            title={t('pro.offerTitle')}
+            description={t(settings.proUnlocked ? 'pro.unlocked' : 'pro.adText')}
+            left={(props) => <List.Icon {...props} icon="star-four-points" />}
+            onPress={() => stack.navigate('Purchase')}
           />
         </List.Section>
         <List.Section>

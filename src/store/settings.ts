@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import * as v from 'valibot';
+import { MONITOR_METRICS, type MonitorMetric } from '../../modules/device/src/monitor/native';
 import { objectKind } from './kinds';
 import { useStored } from './useStored';
 
@@ -14,6 +15,11 @@ export interface Settings {
   theme: (typeof THEMES)[number];
   language: (typeof LANGUAGES)[number];
   onboarded: boolean;
+  /** Mirrors whether the monitor service is running. Setting it does not start or stop the service. */
+  floatingEnabled: boolean;
+  floatingMetrics: MonitorMetric[];
+  floatingOpacity: number;
+  proUnlocked: boolean;
 }
 
 export const SETTINGS = objectKind<Settings>(
@@ -24,6 +30,10 @@ export const SETTINGS = objectKind<Settings>(
     theme: 'system',
     language: 'system',
     onboarded: false,
+    floatingEnabled: false,
+    floatingMetrics: [...MONITOR_METRICS],
+    floatingOpacity: 0.85,
+    proUnlocked: false,
   },
   {
     tempUnit: v.picklist(TEMP_UNITS),
@@ -31,6 +41,10 @@ export const SETTINGS = objectKind<Settings>(
     theme: v.picklist(THEMES),
     language: v.picklist(LANGUAGES),
     onboarded: v.boolean(),
+    floatingEnabled: v.boolean(),
+    floatingMetrics: v.pipe(v.array(v.picklist(MONITOR_METRICS)), v.minLength(1)),
+    floatingOpacity: v.pipe(v.number(), v.minValue(0.3), v.maxValue(1)),
+    proUnlocked: v.boolean(),
   },
 );
 

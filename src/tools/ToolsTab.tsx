@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useFormat } from '../i18n/FormatProvider';
 import { useStack } from '../navigation/routes';
+import { AdSlot } from '../settings/AdSlot';
 import { LinkRow } from '../ui/LinkRow';
 import { TOOLS, type ToolKey } from './registry';
 
@@ -20,6 +21,7 @@ export function ToolsTab(): ReactNode {
           onPress={() => stack.navigate('Tool', { tool })}
         />
       ))}
+      <AdSlot />
     </ScrollView>
   );
 }

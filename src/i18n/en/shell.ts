@@ -14,6 +14,7 @@ export const shell = {
     grant: 'Grant access',
     needed: 'Permission needed: {{name}}',
     why: {
+      overlay: 'The floating monitor draws a small panel on top of other apps. It cannot see what they show.',
       location:
         'Android shows nearby networks only to apps that may use precise location, and only while location is on. Glassback never reads where you are.',
       usage:

@@ -16,6 +16,7 @@ export const shell: typeof english = {
     grant: 'Dar acceso',
     needed: 'Falta un permiso: {{name}}',
     why: {
+      overlay: 'El monitor flotante dibuja un panel pequeño sobre otras apps. No puede ver lo que muestran.',
       location:
         'Android solo muestra las redes cercanas a las apps con ubicación precisa, y solo con la ubicación activada. Glassback nunca lee dónde estás.',
       usage: 'Android solo da estas cifras a las apps con acceso al uso. No salen de este teléfono.',

@@ -1,0 +1,32 @@
+export const monitor = {
+  floatingMonitor: {
+    title: 'Floating monitor',
+    summary: 'Live readings on top of other apps',
+    switchLabel: 'Show the monitor',
+    running: 'Running. Drag it wherever you like.',
+    stopped: 'Not running',
+    notificationsDisabled: 'Allow notifications to stop the monitor from any app.',
+    metrics: 'Readings',
+    metricRequired: 'Keep at least one reading.',
+    labels: {
+      ram: 'RAM in use',
+      battery: 'Battery level',
+      cpuTemperature: 'CPU temperature',
+      cpuFrequency: 'CPU frequency',
+    },
+    shortLabels: { ram: 'RAM', battery: 'Battery', cpuTemperature: 'CPU temp.', cpuFrequency: 'CPU freq.' },
+    opacity: 'Opacity, %',
+    note: 'The monitor keeps running when you leave Glassback, and rests while the screen is off. It shows the hottest CPU zone and the average of the running cores.',
+    updateFailed: 'Could not update the floating monitor',
+  },
+  widgets: {
+    title: 'Widgets',
+    summary: 'Four readings on your home screen',
+    refreshHint: 'Tap to refresh',
+    instructions: 'Add it to your home screen',
+    step1: 'Press and hold an empty part of the home screen.',
+    step2: 'Tap Widgets and find Glassback.',
+    step3: 'Drag the widget to where you want it.',
+    note: 'The widget is live while the floating monitor runs. Otherwise Android refreshes it every 30 minutes at most, so it shows the time of its reading and refreshes when you tap it.',
+  },
+};
