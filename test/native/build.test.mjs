@@ -22,6 +22,7 @@ test('prebuild makes an Android project with the app’s settings', (t) => {
   );
   assert.match(read(join(project, 'android/app/build.gradle')), /applicationId 'app\.glassback'/);
   assert.match(read(join(project, 'android/gradle.properties')), /^android\.minSdkVersion=26$/m);
+  assert.match(read(join(project, 'android/gradle.properties')), /^openiapStore=play$/m);
 });
 
 test('autolinking finds every class of the module', () => {
@@ -34,6 +35,7 @@ test('autolinking finds every class of the module', () => {
     project.modules.map(({ classifier }) => classifier),
     configured,
   );
+  assert.deepEqual(project.packages, ['app.glassback.device.hardware.VolumeKeyPackage']);
 });
 
 test('the Android export is Hermes bytecode within budget, with nothing from dev/ or test/', (t) => {

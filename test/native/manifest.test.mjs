@@ -61,11 +61,11 @@ test('every resource that the manifest, the code or another resource names exist
   const xml = manifest + files.map(({ text }) => text).join('\n');
   const defined = [
     ...files.map(({ path }) => path.replace(/.*\/res\/([a-z]+)[^/]*\/(\w+)\.xml/, '$1/$2')),
-    ...[...xml.matchAll(/<(string|color) name="(\w+)"/g)].map(([, type, name]) => `${type}/${name}`),
+    ...[...xml.matchAll(/<(string|color|style) name="(\w+)"/g)].map(([, type, name]) => `${type}/${name}`),
     ...captures(xml, /"@\+(id\/\w+)"/g),
   ];
   const used = [
-    ...captures(xml, /"@(\w+\/\w+)"/g),
+    ...captures(xml, /[">]@(\w+\/\w+)/g),
     ...captures(allKotlin, /(?<![.\w])R\.(\w+\.\w+)/g).map((name) => name.replace('.', '/')),
   ];
   assert.deepEqual(
