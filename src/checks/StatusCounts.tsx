@@ -9,7 +9,7 @@ export function StatusCounts({ summaries }: { summaries: TestSummary[] }): React
   const figures = (['passed', 'failed', 'skipped', 'untested'] as const).map((status) => {
     const testCount = summaries.filter((summary) => summary.status === status).length;
     return {
-      label: format.t(`hardwareTests.statuses.${status}`),
+      label: format.t(`hardwareTests.counts.${status}`),
       value: format.number(testCount),
       tone: testCount > 0 ? STATUS_ICONS[status].tone : 'slate',
     };

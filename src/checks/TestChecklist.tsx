@@ -19,11 +19,7 @@ export function TestChecklist(): ReactNode {
           <ScrollView>
             <StatusCounts summaries={summaries} />
             {summaries.map((summary) => (
-              <TestSummaryRow
-                key={summary.testKey}
-                summary={summary}
-                onPress={() => stack.navigate('HardwareTest', { testKey: summary.testKey })}
-              />
+              <TestSummaryRow key={summary.testKey} summary={summary} />
             ))}
           </ScrollView>
           <ActionBar>

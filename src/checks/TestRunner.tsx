@@ -28,7 +28,7 @@ export function TestRunner({ summary }: { summary: TestSummary }): ReactNode {
 
   const openNextScreen = (): void => {
     if (nextTestKey) stack.setParams({ testKey: nextTestKey });
-    else stack.replace('TestReport');
+    else stack.popTo('TestReport');
   };
 
   if (session && test.FullScreenView) {

@@ -6,7 +6,7 @@ import { TestRunner } from './TestRunner';
 
 export function TestScreen({ route }: ScreenProps<'HardwareTest'>): ReactNode {
   const { testKey } = route.params;
-  // This screen opens only from the checklist, so the summaries are already cached.
+  // This screen opens only from the checklist or the report, so the summaries are already cached.
   const summaries = valueOr(useTestSummaries().value, undefined);
   const summary = summaries?.find((candidate) => candidate.testKey === testKey);
   return summary && <TestRunner key={testKey} summary={summary} />;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormat } from '../i18n/FormatProvider';
+import { useStack } from '../navigation/routes';
 import { Glyph } from '../ui/Glyph';
 import { ListRow } from '../ui/ListRow';
 import { getHardwareTest } from './registry';
@@ -9,11 +10,11 @@ import type { TestSummary } from './testResults';
 interface Props {
   summary: TestSummary;
   detail?: string;
-  onPress?(): void;
 }
 
-export function TestSummaryRow({ summary: { testKey, status, runAt }, detail, onPress }: Props): ReactNode {
+export function TestSummaryRow({ summary: { testKey, status, runAt }, detail }: Props): ReactNode {
   const { t } = useFormat();
+  const stack = useStack();
   return (
     <ListRow
       testID={`test:${testKey}`}
@@ -23,7 +24,7 @@ export function TestSummaryRow({ summary: { testKey, status, runAt }, detail, on
       value={t(`hardwareTests.statuses.${status}`)}
       tone={runAt ? STATUS_ICONS[status].tone : 'muted'}
       trailing={<Glyph {...STATUS_ICONS[status]} size={20} />}
-      onPress={onPress}
+      onPress={() => stack.navigate('HardwareTest', { testKey })}
     />
   );
 }

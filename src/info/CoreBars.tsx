@@ -15,7 +15,7 @@ export function CoreBars({ cores, height }: { cores: LiveCore[]; height: number 
       isKnown(mhz)
         ? String(Math.round(mhz))
         : mhz.missing === 'coreOffline'
-          ? t('offline')
+          ? t('offlineShort')
           : t('notAvailableShort'),
     ],
   }));

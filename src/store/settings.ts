@@ -32,7 +32,7 @@ export const SETTINGS = objectKind<Settings>(
     onboarded: false,
     floatingEnabled: false,
     floatingMetrics: [...MONITOR_METRICS],
-    floatingOpacity: 0.85,
+    floatingOpacity: 1,
     proUnlocked: false,
   },
   {

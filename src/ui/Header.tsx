@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SystemBars } from 'react-native-edge-to-edge';
 import { Appbar } from 'react-native-paper';
 import { useFormat } from '../i18n/FormatProvider';
 import { IconAction, type IconActionProps } from './IconAction';
-import { useAppTheme } from './theme';
+import { NARROW_WINDOW_WIDTH, useAppTheme } from './theme';
 import { Words } from './Words';
 
 export interface HeaderProps {
@@ -20,6 +20,8 @@ export function Header({ title, root = false, actions = [] }: HeaderProps): Reac
   const { dark, colors } = useAppTheme();
   const navigation = useNavigation();
   const focused = useIsFocused();
+  const { width, fontScale } = useWindowDimensions();
+  const isTitleCompact = actions.length >= 3 && width / fontScale < NARROW_WINDOW_WIDTH;
   const coloured = !dark && !root;
   const neutral = dark ? colors.elevation.level2 : colors.surfaceVariant;
   const color = coloured ? colors.onPrimary : colors.onSurface;
@@ -34,7 +36,12 @@ export function Header({ title, root = false, actions = [] }: HeaderProps): Reac
       {!root && (
         <IconAction icon="arrow-left" label={t('back')} color={color} onPress={() => navigation.goBack()} />
       )}
-      <Words role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3} style={[styles.title, { color }]}>
+      <Words
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={[styles.title, isTitleCompact && styles.compactTitle, { color }]}
+      >
         {title}
       </Words>
       {actions.map((action, index) => action && <IconAction key={index} color={color} {...action} />)}
@@ -42,4 +49,7 @@ export function Header({ title, root = false, actions = [] }: HeaderProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ title: { flex: 1, marginLeft: 12, fontSize: 20, lineHeight: 23 } });
+const styles = StyleSheet.create({
+  title: { flex: 1, minWidth: 0, marginLeft: 12, fontSize: 20, lineHeight: 23 },
+  compactTitle: { marginLeft: 4, fontSize: 16, lineHeight: 20 },
+});

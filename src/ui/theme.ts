@@ -7,6 +7,8 @@ export const RADIUS = 4;
 export const GUTTER = 12;
 export const TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 840;
+/** Below this window width, in dp, crowded rows use a smaller font size. */
+export const NARROW_WINDOW_WIDTH = 360;
 
 /** Deep for light mode, pastel for dark. Each has 4.5:1 contrast on the page and on a tile. */
 const ACCENTS = {

@@ -2,6 +2,7 @@ export const common = {
   unavailable: 'Unavailable',
   notAvailableShort: 'n/a',
   offline: 'Offline',
+  offlineShort: 'Offline',
   yes: 'Yes',
   no: 'No',
   none: 'None',

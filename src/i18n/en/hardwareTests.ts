@@ -12,7 +12,8 @@ export const hardwareTests = {
     silence: 'Silence',
     maxTouchCount: 'Most fingers at once',
     statuses: { untested: 'Not tested', passed: 'Passed', failed: 'Failed', skipped: 'Skipped' },
-    notes: { automatic: 'Detected {{dateTime}}', manual: 'Marked by hand {{dateTime}}' },
+    counts: { untested: 'Not tested', passed: 'Passed', failed: 'Failed', skipped: 'Skipped' },
+    notes: { automatic: 'Detected\n{{dateTime}}', manual: 'Marked by hand\n{{dateTime}}' },
     colors: { red: 'Red', green: 'Green', blue: 'Blue', white: 'White', gray: 'Grey', black: 'Black' },
     outcomes: {
       biometricLockout:

@@ -4,6 +4,7 @@ export const common: typeof english = {
   unavailable: 'No disponible',
   notAvailableShort: 'n/d',
   offline: 'Inactivo',
+  offlineShort: 'Inact.',
   yes: 'Sí',
   no: 'No',
   none: 'Ninguno',

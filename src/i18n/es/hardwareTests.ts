@@ -14,7 +14,8 @@ export const hardwareTests: typeof english = {
     silence: 'Silencio',
     maxTouchCount: 'Máximo de dedos a la vez',
     statuses: { untested: 'Sin probar', passed: 'Superada', failed: 'Fallida', skipped: 'Omitida' },
-    notes: { automatic: 'Detectada el {{dateTime}}', manual: 'Marcada a mano el {{dateTime}}' },
+    counts: { untested: 'Sin probar', passed: 'Superadas', failed: 'Fallidas', skipped: 'Omitidas' },
+    notes: { automatic: 'Detectada el\n{{dateTime}}', manual: 'Marcada a mano el\n{{dateTime}}' },
     colors: { red: 'Rojo', green: 'Verde', blue: 'Azul', white: 'Blanco', gray: 'Gris', black: 'Negro' },
     outcomes: {
       biometricLockout:

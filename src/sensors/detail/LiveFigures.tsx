@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { decimalsOf } from '../../../modules/device/src/sensors/channels';
 import { useFormat } from '../../i18n/FormatProvider';
 import { useBeat } from '../../live/useBeat';
 import { Figures, type Figure } from '../../ui/Figures';
+import { NARROW_WINDOW_WIDTH } from '../../ui/theme';
 import { proximityText, shownValue } from '../sensorText';
 import type { SensorTrace } from './SensorTrace';
 import { BEAT_MS, type Series } from './series';
@@ -23,6 +25,7 @@ export function LiveFigures({ trace, series, paused, picked }: Props): ReactNode
     () => ({ latest: trace.state === 'noData' ? [] : trace.latest, proximity: proximityText(trace, t) }),
     !paused,
   );
+  const maxLargeFigureCount = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 3 : 4;
   const values = picked ?? latest;
   const decimals = decimalsOf(trace.sensor);
 
@@ -32,5 +35,5 @@ export function LiveFigures({ trace, series, paused, picked }: Props): ReactNode
       : { label, tone: 'muted', value: t('sensors.noValue') },
   );
   if (proximity && !picked) figures.unshift({ label: t('sensors.object'), value: proximity });
-  return <Figures figures={figures} small={figures.length > 4} digits={decimals + 3} />;
+  return <Figures figures={figures} small={figures.length > maxLargeFigureCount} digits={decimals + 3} />;
 }

@@ -65,10 +65,12 @@ export function Pie({ slices, onOpen }: { slices: AppGroup[]; onOpen(group: AppG
           >
             <>
               <Glyph name="square-rounded" size={16} tone={seriesTone(index)} />
-              <Words look="caption" tone="plain" style={styles.name}>
-                {data.title}
-              </Words>
-              <Words look="caption">{format.amount((100 * (endAngle - startAngle)) / TURN, '%', 1)}</Words>
+              <View style={styles.legendText}>
+                <Words look="caption" tone="plain" numberOfLines={2}>
+                  {data.title}
+                </Words>
+                <Words look="caption">{format.amount((100 * (endAngle - startAngle)) / TURN, '%', 1)}</Words>
+              </View>
             </>
           </TouchableRipple>
         ))}
@@ -88,5 +90,5 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: GUTTER,
   },
-  name: { flex: 1 },
+  legendText: { flex: 1 },
 });

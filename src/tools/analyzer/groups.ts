@@ -16,7 +16,7 @@ export const GROUPINGS = [
 export type Grouping = (typeof GROUPINGS)[number];
 
 const MAX_SLICES = 7;
-const MIN_SLICE_SHARE = 0.02;
+const MIN_SLICE_SHARE = 0.01;
 /** Eight bytes of a signature, which is enough to tell signers apart by eye. */
 const SIGNATURE_PREFIX = 23;
 

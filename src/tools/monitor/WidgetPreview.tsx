@@ -55,7 +55,7 @@ export function WidgetPreview(): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  wallpaper: { alignItems: 'center', paddingVertical: 32, backgroundColor: colors.primaryContainer },
+  wallpaper: { alignItems: 'center', paddingVertical: 32, backgroundColor: colors.outline },
   widget: {
     minWidth: 240,
     maxWidth: '96%',
