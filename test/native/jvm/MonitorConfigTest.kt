@@ -1,5 +1,5 @@
-import app.glassback.device.monitor.MetricColumns
 import app.glassback.device.monitor.MetricFormat
+import app.glassback.device.monitor.MetricRow
 import app.glassback.device.monitor.MonitorConfig
 import java.util.GregorianCalendar
 
@@ -27,28 +27,29 @@ private fun createConfig(temperatureFormat: MetricFormat = CELSIUS_FORMAT, langu
 fun main() {
   case("the overlay text has only overlayMetrics, in °C") {
     val config = createConfig(CELSIUS_FORMAT)
-    config.formatColumns(config.overlayMetrics, METRIC_VALUES) shouldBe MetricColumns("CPU", "41.2 °C")
+    config.formatRows(config.overlayMetrics, METRIC_VALUES) shouldBe listOf(MetricRow("CPU", "41.2 °C"))
   }
   case("the overlay text converts to °F") {
     val config = createConfig(FAHRENHEIT_FORMAT)
-    config.formatColumns(config.overlayMetrics, METRIC_VALUES) shouldBe MetricColumns("CPU", "106.2 °F")
+    config.formatRows(config.overlayMetrics, METRIC_VALUES) shouldBe listOf(MetricRow("CPU", "106.2 °F"))
   }
   case("the widget text has all metrics, in °C") {
     val config = createConfig(CELSIUS_FORMAT)
-    config.formatColumns(config.widgetMetrics, METRIC_VALUES) shouldBe MetricColumns("RAM\nCPU", "62 %\n41.2 °C")
+    config.formatRows(config.widgetMetrics, METRIC_VALUES) shouldBe
+      listOf(MetricRow("RAM", "62 %"), MetricRow("CPU", "41.2 °C"))
   }
   case("the widget text converts to °F") {
     val config = createConfig(FAHRENHEIT_FORMAT)
-    config.formatColumns(config.widgetMetrics, METRIC_VALUES).values shouldBe "62 %\n106.2 °F"
+    config.formatRows(config.widgetMetrics, METRIC_VALUES).map { it.valueText } shouldBe listOf("62 %", "106.2 °F")
   }
   case("a null value is formatted as unavailableText, not as 32 °F") {
     val config = createConfig(FAHRENHEIT_FORMAT)
     val values = mapOf("ram" to 61.7, "cpuTemperature" to null)
-    config.formatColumns(config.widgetMetrics, values).values shouldBe "62 %\nUnavailable"
+    config.formatRows(config.widgetMetrics, values).map { it.valueText } shouldBe listOf("62 %", "Unavailable")
   }
   case("the decimal separator follows languageTag") {
     val config = createConfig(languageTag = "es-ES")
-    config.formatColumns(config.overlayMetrics, METRIC_VALUES).values shouldBe "41,2 °C"
+    config.formatRows(config.overlayMetrics, METRIC_VALUES).single().valueText shouldBe "41,2 °C"
   }
   case("the widget footer has the time of the reading") {
     val readAt = GregorianCalendar(2027, 0, 8, 15, 4, 5).time
