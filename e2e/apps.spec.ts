@@ -86,3 +86,14 @@ test('permissions are ranked, and open their apps', async ({ phone }) => {
   await phone.part('bar:CAMERA').click();
   await expect(phone.text('72 apps')).toBeVisible();
 });
+
+test('the app list mounts fewer than 60 rows after a switch to another tab and back', async ({ phone }) => {
+  await phone.start();
+  await phone.open('Apps');
+  await phone.choose('All');
+  await expect(phone.text('500 apps')).toBeVisible();
+  await phone.open('Tools', 'Widgets', 'Back');
+  await phone.open('Apps');
+  await expect(phone.part(/^app:/).first()).toBeVisible();
+  expect(await phone.part(/^app:/).count()).toBeLessThan(60);
+});

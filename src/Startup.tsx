@@ -1,5 +1,6 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useForeground } from './live/useActive';
 import { useClock } from './live/useClock';
 import { useRuntime } from './runtime';
 import { restorePro } from './settings/proUnlock';
@@ -13,6 +14,7 @@ void preventAutoHideAsync();
 /** Starts the app-wide effects, and keeps the splash screen visible until fonts and settings have loaded. */
 export function Startup({ children }: PropsWithChildren): ReactNode {
   const runtime = useRuntime();
+  const isForeground = useForeground();
   const [, , settingsLoaded] = useStored(SETTINGS);
   const isReady = useAppFonts() && settingsLoaded;
   useClock();
@@ -20,9 +22,10 @@ export function Startup({ children }: PropsWithChildren): ReactNode {
   useMonitorStateSync();
 
   useEffect(() => {
-    // A rejection at startup is ignored: the stored `proUnlocked` value stays in effect.
-    restorePro(runtime).catch(() => {});
-  }, [runtime]);
+    // Runs on every return to the foreground, so a pending purchase that has completed is acknowledged in time.
+    // A rejection is ignored: the stored `proUnlocked` value stays in effect.
+    if (isForeground) restorePro(runtime).catch(() => {});
+  }, [isForeground, runtime]);
 
   useEffect(() => {
     if (isReady) hide();

@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useFormat } from '../i18n/FormatProvider';
 import { Choice } from '../ui/Choice';
@@ -15,6 +16,8 @@ export function AppsTab(): ReactNode {
   const [filter, setFilter] = useState<AppFilter>('user');
   const [order, setOrder] = useState<AppOrder>('name');
   const [sorting, setSorting] = useState(false);
+  // In a hidden tab every row measures 0 dp, so FlashList would mount all of them.
+  const isTabSelected = useNavigationState((state) => state.routes[state.index].name === 'apps');
   return (
     <>
       <SearchField label={t('apps.search')} value={query} onChange={setQuery} />
@@ -29,13 +32,15 @@ export function AppsTab(): ReactNode {
         <IconAction icon="sort" label={t('apps.sort')} onPress={() => setSorting(true)} />
       </Controls>
       <WithApps>
-        {(apps) => (
-          <AppList
-            apps={selectApps(apps, query, filter, order)}
-            showDates={order === 'installed'}
-            subject={`${filter} ${order} ${query}`}
-          />
-        )}
+        {(apps) =>
+          isTabSelected && (
+            <AppList
+              apps={selectApps(apps, query, filter, order)}
+              showDates={order === 'installed'}
+              subject={`${filter} ${order} ${query}`}
+            />
+          )
+        }
       </WithApps>
       {sorting && (
         <Picker

@@ -23,7 +23,7 @@ export function MultiTouchTestView({ session }: { session: TestSession }): React
   const [maxTouchCount, setMaxTouchCount] = useState(0);
 
   const updateTouches = ({ nativeEvent: { touches } }: GestureResponderEvent): void => {
-    setMarkerPositions(touches.map((touch) => ({ left: touch.locationX, top: touch.locationY })));
+    setMarkerPositions(touches.map((touch) => ({ left: touch.pageX, top: touch.pageY })));
     setMaxTouchCount((previousCount) => Math.max(previousCount, touches.length));
   };
 
@@ -64,7 +64,7 @@ export function MultiTouchTestView({ session }: { session: TestSession }): React
 
 const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  // box-only makes this view the target of every touch, so locationX and locationY share one origin.
+  // This view starts at the window's origin, so pageX and pageY are also its local coordinates.
   touchArea: {
     flex: 1,
     justifyContent: 'center',

@@ -1,53 +1,68 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Rect } from 'react-native-svg';
 import { percent } from './Meter';
-import { themedStyles } from './theme';
+import { useAppTheme } from './theme';
 import { Words } from './Words';
 
-export interface Column {
-  /** From 0 to 1. */
+/** The fraction of each column's width that is empty on either side of its bar. */
+const BAR_MARGIN_RATIO = 0.05;
+
+interface Column {
+  /** From 0 to 1. NaN draws an empty bar. */
   share: number;
   captions: string[];
 }
 
-/** A row of upright bars. `label` says in words what they show. */
-export function Columns({
-  columns,
-  height,
-  label,
-}: {
+interface Props {
   columns: Column[];
   height: number;
+  /** The accessibility label of the chart. */
   label: string;
-}): ReactNode {
-  const styles = useStyles();
+}
+
+/** A vertical bar chart with captions under each bar. */
+export function Columns({ columns, height, label }: Props): ReactNode {
+  const { colors } = useAppTheme();
+  const barWidth = percent((1 - 2 * BAR_MARGIN_RATIO) / columns.length);
+
   return (
-    <View accessible role="img" aria-label={label} style={styles.row}>
-      {columns.map(({ share, captions }, index) => (
-        <View key={index} style={styles.column}>
-          <View style={[styles.track, { height }]}>
-            <View style={[styles.fill, { height: percent(share) }]} />
-          </View>
-          {captions.map((caption, line) => (
-            <Words key={line} look="tiny" align="center" maxFontSizeMultiplier={1.1} style={styles.caption}>
-              {caption}
+    <View accessible role="img" aria-label={label} style={styles.chart}>
+      <Svg width="100%" height={height} pointerEvents="none">
+        {columns.map(({ share }, index) => {
+          const x = percent((index + BAR_MARGIN_RATIO) / columns.length);
+          const barHeight = share > 0 ? share * height : 0;
+          return (
+            <G key={index}>
+              <Rect x={x} width={barWidth} height={height} rx={3} fill={colors.surfaceVariant} />
+              <Rect
+                x={x}
+                y={height - barHeight}
+                width={barWidth}
+                height={barHeight}
+                rx={3}
+                fill={colors.primary}
+              />
+            </G>
+          );
+        })}
+      </Svg>
+      <View style={styles.captionRow}>
+        {columns.map(({ captions }, index) => (
+          <View key={index} style={styles.captionCell}>
+            <Words look="tiny" align="center" maxFontSizeMultiplier={1.1} style={styles.caption}>
+              {captions.join('\n')}
             </Words>
-          ))}
-        </View>
-      ))}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: 4, marginTop: 6 },
-  column: { flex: 1 },
-  track: {
-    justifyContent: 'flex-end',
-    marginBottom: 2,
-    borderRadius: 3,
-    backgroundColor: colors.surfaceVariant,
-  },
-  fill: { borderRadius: 3, backgroundColor: colors.primary },
-  caption: { marginHorizontal: -4 },
-}));
+const styles = StyleSheet.create({
+  chart: { marginTop: 6, marginHorizontal: -2 },
+  captionRow: { flexDirection: 'row', marginTop: 2 },
+  captionCell: { flex: 1 },
+  caption: { marginHorizontal: -2 },
+});

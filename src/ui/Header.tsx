@@ -32,7 +32,7 @@ export function Header({ title, root = false, actions = [] }: HeaderProps): Reac
 
   return (
     <Appbar.Header mode="small" style={{ backgroundColor: coloured ? colors.primary : neutral }}>
-      {focused && <SystemBars style={bars} />}
+      {focused && <SystemBars style={bars} hidden={false} />}
       {!root && (
         <IconAction icon="arrow-left" label={t('back')} color={color} onPress={() => navigation.goBack()} />
       )}

@@ -11,7 +11,11 @@ interface Props extends TextProps {
 /** Text in the app's type scale. Digits are tabular, so that live numbers do not shake. */
 export const Words = memo(function Words({ look = 'body', tone, align, style, ...rest }: Props): ReactNode {
   const color = useAppTheme().tones[tone ?? (look === 'caption' || look === 'tiny' ? 'muted' : 'plain')];
-  return <Text {...rest} style={[styles.text, looks[look], { color, textAlign: align }, style]} />;
+  // Android does not apply maxFontSizeMultiplier to lineHeight, so capped text uses the font's own line height.
+  const lineHeightReset = rest.maxFontSizeMultiplier ? { lineHeight: undefined } : null;
+  return (
+    <Text {...rest} style={[styles.text, looks[look], { color, textAlign: align }, style, lineHeightReset]} />
+  );
 });
 
 const styles = StyleSheet.create({ text: { fontFamily: FONT.regular, fontVariant: ['tabular-nums'] } });

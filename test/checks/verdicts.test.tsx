@@ -3,7 +3,7 @@ import { pass, press } from '../support/app';
 import { openHardwareTest, startHardwareTest } from './support';
 
 function performGesture(touchCount: number) {
-  const touches = Array.from({ length: touchCount }, () => ({ locationX: 100, locationY: 100 }));
+  const touches = Array.from({ length: touchCount }, () => ({ pageX: 100, pageY: 100 }));
   fireEvent(screen.getByTestId('touchArea'), 'responderStart', { nativeEvent: { touches } });
   fireEvent(screen.getByTestId('touchArea'), 'responderRelease');
 }

@@ -80,6 +80,11 @@ describe('the directory picker', () => {
     await expect(pickFolder()).rejects.toThrow('No picker activity');
   });
 
+  test('names omits the volume ID prefix', async () => {
+    new File(mockPickedDirectory(), '1234-5678:Chat.backup.apk').create();
+    expect(await (await pickFolder()).names()).toEqual(['Chat.backup.apk']);
+  });
+
   test('copyIn writes the source file under the new name', async () => {
     const outputDirectory = mockPickedDirectory();
     await (await pickFolder()).copyIn(createSourceFile(), 'Chat.backup.apk');

@@ -75,6 +75,13 @@ describe('restore at startup', () => {
   });
 });
 
+test('a return to the foreground unlocks a pending purchase that has completed', async () => {
+  const app = await launch({ proPurchase: 'pending' });
+  await app.set({ foreground: false, proPurchase: 'purchased' });
+  await app.set({ foreground: true });
+  expect(await readProUnlocked(app)).toBe(true);
+});
+
 test('Restore purchase unlocks a pending purchase that has completed', async () => {
   const app = await launch({ proPurchase: 'pending' });
   await app.set({ proPurchase: 'purchased' });

@@ -89,7 +89,8 @@ export const tools = {
     noServer: 'This build of Glassback has no speed test server.',
     aborted: {
       timeout: 'The server took more than 15 seconds.',
-      wrongAnswer: 'Something else answered in the server’s place. You may need to sign in to this network.',
+      wrongAnswer:
+        'The answer had the wrong size. The connection may have dropped, or you may need to sign in to this network.',
       network: 'The connection to the server failed.',
       stopped: 'The test was interrupted.',
     },

@@ -86,7 +86,8 @@ export const tools: typeof english = {
     noServer: 'Esta versión de Glassback no tiene servidor para el test.',
     aborted: {
       timeout: 'El servidor tardó más de 15 segundos.',
-      wrongAnswer: 'Respondió otra cosa en lugar del servidor. Quizá debas iniciar sesión en esta red.',
+      wrongAnswer:
+        'La respuesta no tenía el tamaño esperado. Quizá se cortó la conexión o debas iniciar sesión en esta red.',
       network: 'Falló la conexión con el servidor.',
       stopped: 'El test se interrumpió.',
     },

@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import type { Interval } from '../../ui/chart/geometry';
 import { themedStyles } from '../../ui/theme';
@@ -13,24 +13,33 @@ interface Props {
   onPick(mark: Mark): void;
 }
 
-/** Lies over a paused chart, and picks the drawn sample nearest to the finger. */
+/** A touch overlay for a paused chart. Calls `onPick` with the drawn sample that is nearest to the touch. */
 export function PointPicker({ marks, span, width, picked, onPick }: Props): ReactNode {
   const styles = useStyles();
   const scale = scaleLinear(span, [0, width]);
+  // During a move, Android reports locationX relative to whichever view is under the touch, so pageX is used.
+  const plotPageX = useRef(0);
 
-  const pick = ({ nativeEvent }: GestureResponderEvent): void => {
-    const time = scale.invert(nativeEvent.locationX);
-    const drawn = marks.filter((mark) => !Number.isNaN(mark[1]));
-    if (drawn.length > 0)
-      onPick(drawn.reduce((a, b) => (Math.abs(b[0] - time) < Math.abs(a[0] - time) ? b : a)));
+  const pickNearestMark = ({ nativeEvent }: GestureResponderEvent): void => {
+    const time = scale.invert(nativeEvent.pageX - plotPageX.current);
+    const drawnMarks = marks.filter((mark) => !Number.isNaN(mark[1]));
+    if (drawnMarks.length > 0)
+      onPick(drawnMarks.reduce((a, b) => (Math.abs(b[0] - time) < Math.abs(a[0] - time) ? b : a)));
+  };
+
+  /** Returns true, which prevents the native ScrollView from taking over the gesture. */
+  const startGesture = (event: GestureResponderEvent): boolean => {
+    plotPageX.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    pickNearestMark(event);
+    return true;
   };
 
   return (
     <View
       style={StyleSheet.absoluteFill}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={pick}
-      onResponderMove={pick}
+      onResponderGrant={startGesture}
+      onResponderMove={pickNearestMark}
     >
       {picked && picked[0] >= span[0] && <View style={[styles.cursor, { left: scale(picked[0]) }]} />}
     </View>

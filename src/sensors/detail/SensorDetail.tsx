@@ -53,7 +53,8 @@ export function SensorDetail({ sensor }: { sensor: SensorInfo }): ReactNode {
                     onPress: () => recorder.end('stopped'),
                   }
                 : { icon: 'record-circle-outline', label: t('recording.start'), onPress: start },
-              {
+              // The share sheet pauses the activity, which would end the recording.
+              !recorder && {
                 icon: 'share-variant',
                 label: t('share'),
                 onPress: () => share('sensor', title, rowLines(rows, format)),
