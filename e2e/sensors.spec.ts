@@ -77,6 +77,8 @@ test('the compass follows the screen’s rotation', async ({ phone }) => {
   await phone.press('Sensors', 'Search sensors');
   await phone.search('geomag');
   await phone.press('Geomagnetic');
+  // The compass updates only while it is inside the viewport.
+  await phone.part('figure:Magnetic').scrollIntoViewIfNeeded();
   await expect(phone.part('figure:Magnetic')).toContainText('40°');
   await phone.set({ screenRotation: 1 });
   await expect(phone.part('figure:Magnetic')).toContainText('130°');
