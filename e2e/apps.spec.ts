@@ -97,3 +97,10 @@ test('the app list mounts fewer than 60 rows after a switch to another tab and b
   await expect(phone.part(/^app:/).first()).toBeVisible();
   expect(await phone.part(/^app:/).count()).toBeLessThan(60);
 });
+
+test('the app list mounts fewer than 60 rows after a visit to an app detail screen', async ({ phone }) => {
+  await phone.start();
+  await phone.open('Apps', 'Bank', 'Back');
+  await expect(phone.part(/^app:/).first()).toBeVisible();
+  expect(await phone.part(/^app:/).count()).toBeLessThan(60);
+});

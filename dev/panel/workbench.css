@@ -35,6 +35,12 @@
   min-height: 0;
   overflow: hidden;
 }
+/* On Android, a covered stack screen keeps its layout. The web stack's display: none would measure list rows as 0. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .panel {
   display: none;
   box-sizing: border-box;
