@@ -25,7 +25,8 @@ export function useBeat<T>(everyMs: number, look: () => T, wanted = true): T {
       if (next !== latest.current.seen) setSeen(next);
       timer = setTimeout(beat, untilNext());
     };
-    let timer = setTimeout(beat, untilNext());
+    // The first poll has no delay, so a component that scrolls into view does not show a stale value.
+    let timer = setTimeout(beat, 0);
     return () => clearTimeout(timer);
   }, [beating, everyMs]);
 

@@ -9,14 +9,16 @@ export interface IconActionProps {
   label: string;
   onPress(): void;
   color?: string;
+  disabled?: boolean;
 }
 
-export function IconAction({ icon, label, onPress, color }: IconActionProps): ReactNode {
+export function IconAction({ icon, label, onPress, color, disabled }: IconActionProps): ReactNode {
   return (
     <IconButton
       icon={icon}
       accessibilityLabel={label}
       iconColor={color}
+      disabled={disabled}
       onPress={() => onPress()}
       style={styles.button}
     />

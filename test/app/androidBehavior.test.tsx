@@ -16,8 +16,8 @@ test('text with maxFontSizeMultiplier has no fixed lineHeight', async () => {
   expect(StyleSheet.flatten(headerTitle.props.style).lineHeight).toBeUndefined();
 });
 
-test('Share is hidden during a sensor recording, because the share sheet would end it', async () => {
+test('Share is disabled during a sensor recording, because the share sheet would end it', async () => {
   await launch({ model: 'budget' });
   await press('Sensors', 'Accelerometer', 'Record');
-  expect(screen.queryByLabelText('Share')).toBeNull();
+  expect(screen.getByLabelText('Share')).toBeDisabled();
 });

@@ -53,9 +53,10 @@ export function SensorDetail({ sensor }: { sensor: SensorInfo }): ReactNode {
                     onPress: () => recorder.end('stopped'),
                   }
                 : { icon: 'record-circle-outline', label: t('recording.start'), onPress: start },
-              // The share sheet pauses the activity, which would end the recording.
-              !recorder && {
+              {
                 icon: 'share-variant',
+                // The share sheet pauses the activity, which would end the recording.
+                disabled: recorder !== undefined,
                 label: t('share'),
                 onPress: () => share('sensor', title, rowLines(rows, format)),
               },
