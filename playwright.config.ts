@@ -17,6 +17,8 @@ function findChromium() {
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  // Most of a test's duration is idle time on simulator timers, so the default of half the cores is too low.
+  workers: '100%',
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,
