@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 
 const PORT = 8093;
@@ -18,7 +19,7 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   // Most of a test's duration is idle time on simulator timers, so the default of half the cores is too low.
-  workers: '100%',
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,
