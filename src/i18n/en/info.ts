@@ -64,6 +64,7 @@ export const info = {
     governor: 'Governor',
     frequency: 'Frequency',
     average: 'Average frequency',
+    maxFrequency: 'Maximum frequency',
     bars: 'Frequency of each core in MHz',
     gpuRenderer: 'GPU renderer',
     gpuVendor: 'GPU vendor',

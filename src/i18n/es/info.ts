@@ -66,6 +66,7 @@ export const info: typeof english = {
     governor: 'Regulador',
     frequency: 'Frecuencia',
     average: 'Frecuencia media',
+    maxFrequency: 'Frecuencia máxima',
     bars: 'Frecuencia de cada núcleo en MHz',
     gpuRenderer: 'Modelo de la GPU',
     gpuVendor: 'Fabricante de la GPU',

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { Core, CoreSpeeds } from '../../../modules/device/src/info/cores';
 import { readCpuInfo, type CpuInfo } from '../../../modules/device/src/info/cpu';
-import { groupBy } from '../../../modules/device/src/lists';
+import { distinct, groupBy } from '../../../modules/device/src/lists';
 import { derive, knownOf, valueOr, type Reading } from '../../../modules/device/src/reading';
-import { amount, measure } from '../../i18n/values';
+import { amount, amounts, measure } from '../../i18n/values';
 import { CORE_SPEEDS } from '../../live/sources';
 import { dotted } from '../../ui/rows';
 import { CpuChart } from '../CpuChart';
@@ -19,6 +19,11 @@ function processors(cores: Core[], t: TFunction): Reading<string> {
 function describe({ name, minMhz, maxMhz }: Core): string | undefined {
   const span = derive(minMhz, (min) => derive(maxMhz, (max) => `${Math.round(min)}–${Math.round(max)} MHz`));
   return dotted(valueOr(name, undefined), valueOr(span, undefined)) || undefined;
+}
+
+/** Returns the distinct `maxMhz` values of `cores`, which is usually one per cluster. */
+function listMaxFrequencies(cores: Core[]): Reading<number[]> {
+  return derive(knownOf(cores.map((core) => core.maxMhz)), distinct);
 }
 
 export const cpu: Section<CpuInfo, CoreSpeeds> = {
@@ -42,6 +47,7 @@ export const cpu: Section<CpuInfo, CoreSpeeds> = {
         { label: t('cpu.governor'), value: facts.governors },
         { heading: t('cpu.frequency') },
         average,
+        { label: t('cpu.maxFrequency'), value: amounts(derive(facts.cores, listMaxFrequencies), 'MHz') },
         ...live.cores.map((core, number) => ({
           label: t('cpu.core', { number }),
           value: measure('megahertz', core.mhz),
