@@ -1,8 +1,10 @@
 import { useCallback } from 'react';
 import * as v from 'valibot';
 import { MONITOR_METRICS, type MonitorMetric } from '../../modules/device/src/monitor/native';
+import { useRuntime } from '../runtime';
 import { objectKind } from './kinds';
 import { useStored } from './useStored';
+import type { Vault } from './Vault';
 
 export const TEMP_UNITS = ['C', 'F'] as const;
 export const REFRESH_MS = [1000, 2000, 5000] as const;
@@ -48,7 +50,13 @@ export const SETTINGS = objectKind<Settings>(
   },
 );
 
+/** Merges `changes` into the stored settings. The promise resolves when the write has ended, and never rejects. */
+export function updateSettings(vault: Vault, changes: Partial<Settings>): Promise<void> {
+  return vault.open(SETTINGS).update((settings) => ({ ...settings, ...changes }));
+}
+
 export function useSettings(): [Settings, (changes: Partial<Settings>) => void] {
-  const [settings, update] = useStored(SETTINGS);
-  return [settings, useCallback((changes) => void update((old) => ({ ...old, ...changes })), [update])];
+  const { vault } = useRuntime();
+  const [settings] = useStored(SETTINGS);
+  return [settings, useCallback((changes) => void updateSettings(vault, changes), [vault])];
 }

@@ -3,7 +3,7 @@ import type { RawServiceState } from '../../../modules/device/src/monitor/native
 import { readSysfsSources } from '../../../modules/device/src/monitor/sysfsSources';
 import { useFormat } from '../../i18n/FormatProvider';
 import { useRuntime } from '../../runtime';
-import { SETTINGS } from '../../store/settings';
+import { SETTINGS, updateSettings } from '../../store/settings';
 import { useStored } from '../../store/useStored';
 import { useAttempt } from '../../ui/useAttempt';
 import { buildMonitorConfig } from './monitorConfig';
@@ -37,7 +37,7 @@ export function useMonitorStateSync(): void {
     const storeServiceState = async ({ isRunning }: RawServiceState): Promise<void> => {
       await settingsRecord.loaded;
       if (settingsRecord.value.floatingEnabled === isRunning) return;
-      await settingsRecord.update((settings) => ({ ...settings, floatingEnabled: isRunning }));
+      await updateSettings(vault, { floatingEnabled: isRunning });
     };
     const subscription = device.monitor.addListener('onServiceStateChanged', storeServiceState);
     void device.monitor.readServiceState().then(storeServiceState);
